@@ -1,0 +1,81 @@
+import axios from 'axios'
+import { Platform } from 'react-native'
+
+import app from '../app.json'
+import { API_URL, TIMEOUT_MS } from '../config'
+import { ApiError, Failure } from './failures'
+import { retryDelay } from './retryDelay'
+
+const MAX_RETRIES = 2
+const MAX_WAIT_MS = 60_000
+export const MAX_REPLY_LENGTH = 20_000_000
+
+/** The app's one HTTP client. Tests and the demo put the stand-in under it, as its adapter. */
+export const http = axios.create({
+	baseURL: API_URL,
+	// Cookies and cached replies would outlive a removed account.
+	withCredentials: false,
+	responseType: 'text',
+	validateStatus: null,
+	headers: {
+		Accept: 'application/json',
+		'Cache-Control': 'no-store',
+		'tally-version': '2026-08-04',
+		// Tally refuses some default agents. A browser does not let a page set its own.
+		...(Platform.OS !== 'web' && { 'User-Agent': `${app.name}/${app.version}` }),
+	},
+})
+
+// The timer is our own because Android reports axios's time-out as a lost connection.
+const send = async (path, params, token, signal) => {
+	if (signal?.aborted) throw new ApiError(Failure.CANCELLED)
+	const controller = new AbortController()
+	const abort = () => controller.abort()
+	const timer = setTimeout(abort, TIMEOUT_MS)
+	signal?.addEventListener('abort', abort)
+	try {
+		return await http.get(path, {
+			params,
+			headers: { Authorization: `Bearer ${token}` },
+			signal: controller.signal,
+		})
+	} catch {
+		if (signal?.aborted) throw new ApiError(Failure.CANCELLED)
+		throw new ApiError(controller.signal.aborted ? Failure.TIMEOUT : Failure.OFFLINE)
+	} finally {
+		clearTimeout(timer)
+		signal?.removeEventListener('abort', abort)
+	}
+}
+
+const parse = ({ status, data }, canBeMissing) => {
+	if (status === 401) throw new ApiError(Failure.REJECTED)
+	if (status === 404 && canBeMissing) throw new ApiError(Failure.NOT_FOUND)
+	if (status !== 200) throw new ApiError(Failure.SERVER)
+	if (data.length > MAX_REPLY_LENGTH) throw new ApiError(Failure.TOO_LARGE)
+	try {
+		return JSON.parse(data)
+	} catch {
+		throw new ApiError(Failure.SERVER)
+	}
+}
+
+/**
+ * GETs one JSON document, waiting out a 429 at most twice. Throws only `ApiError`.
+ *
+ * @param {{path: string, params?: object, canBeMissing?: boolean}} call A 404 is a server fault
+ *   unless `canBeMissing` says that it has a meaning.
+ * @param {{getToken: Function, signal?: AbortSignal, onWait?: Function}} caller `getToken` is asked
+ *   before each attempt. `onWait` hears when a 429 wait starts.
+ */
+export const getJson = async ({ path, params, canBeMissing }, { getToken, signal, onWait }) => {
+	for (let retries = 0; ; retries++) {
+		const reply = await send(path, params, await getToken(), signal)
+		if (reply.status !== 429) return parse(reply, canBeMissing)
+
+		const delay = retryDelay(reply.headers['retry-after'], Date.now())
+		if (retries === MAX_RETRIES || delay > MAX_WAIT_MS) throw new ApiError(Failure.RATE_LIMITED)
+		onWait?.()
+		await new Promise((resolve) => setTimeout(resolve, delay))
+	}
+}

@@ -1,0 +1,48 @@
+import { PAGE_SIZE } from '../config'
+import { getJson } from './client'
+import { toFormDetail, toFormsPage, toUser, toWorkspacesPage } from './replies/account'
+import { toResponsesPage } from './replies/responses'
+
+/** The response filters. Their values are also Tally's. */
+export const ResponseFilter = { ALL: 'all', COMPLETE: 'completed', PARTIAL: 'partial' }
+
+const formPath = (formId) => `/forms/${encodeURIComponent(formId)}`
+
+/**
+ * `FormsApi`: all that the app can ask of Tally, on behalf of one token. Every call is a GET that
+ * resolves to the app's own data model or throws an `ApiError`.
+ *
+ * @param caller See `getJson`.
+ */
+export const createFormsApi = (caller) => ({
+	async getUser() {
+		return toUser(await getJson({ path: '/users/me' }, caller))
+	},
+
+	/** Every workspace, or a failure: a partial list would look as if the rest were gone. */
+	async listWorkspaces() {
+		const byId = new Map()
+		for (let page = 1; ; page++) {
+			const known = byId.size
+			const { rows, hasMore } = toWorkspacesPage(await getJson({ path: '/workspaces', params: { page } }, caller))
+			rows.forEach((workspace) => byId.set(workspace.id, workspace))
+			if (!hasMore || byId.size === known) return [...byId.values()]
+		}
+	},
+
+	async listForms(page) {
+		const seenAt = Date.now()
+		return toFormsPage(await getJson({ path: '/forms', params: { page, limit: PAGE_SIZE } }, caller), seenAt)
+	},
+
+	async getForm(formId) {
+		const seenAt = Date.now()
+		return toFormDetail(await getJson({ path: formPath(formId), canBeMissing: true }, caller), seenAt)
+	},
+
+	async listResponses(formId, filter, page) {
+		const params = { page, limit: PAGE_SIZE, filter }
+		const call = { path: `${formPath(formId)}/submissions`, params, canBeMissing: true }
+		return toResponsesPage(await getJson(call, caller), formId)
+	},
+})

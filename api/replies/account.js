@@ -1,0 +1,75 @@
+/**
+ * Tally's users, workspaces and forms as the app's model. Fields are picked one by one, so a form's
+ * password and the members' emails go no further than this file.
+ */
+import { countOf, expectShape, idOf, instantOf, isRecord, pageOf, recordsOf, textOf } from './fields'
+
+const STATUSES = ['PUBLISHED', 'DRAFT', 'BLANK', 'DELETED']
+
+const QUESTION_BLOCKS = new Set([
+	'TEXTAREA',
+	'FILE_UPLOAD',
+	'SIGNATURE',
+	'PAYMENT',
+	'RATING',
+	'LINEAR_SCALE',
+	'MULTIPLE_CHOICE_OPTION',
+	'CHECKBOX',
+	'DROPDOWN_OPTION',
+	'MULTI_SELECT_OPTION',
+	'RANKING_OPTION',
+	'MATRIX',
+	'MATRIX_ROW',
+	'MATRIX_COLUMN',
+	'WALLET_CONNECT',
+])
+
+// The options of one choice question are separate blocks in one group.
+const countQuestions = (blocks) => {
+	const asking = recordsOf(blocks).filter(
+		({ type }) => QUESTION_BLOCKS.has(type) || textOf(type)?.startsWith('INPUT_'),
+	)
+	return new Set(asking.map((block) => block.groupUuid ?? block)).size
+}
+
+const toForm = (form, seenAt) => ({
+	id: idOf(form.id),
+	workspaceId: idOf(form.workspaceId),
+	name: textOf(form.name) ?? 'Untitled form',
+	status: STATUSES.includes(form.status) ? form.status : null,
+	isClosed: form.isClosed === true,
+	hasUnpublishedEdits: form.hasDraftBlocks === true,
+	createdAt: instantOf(form.createdAt),
+	updatedAt: instantOf(form.updatedAt),
+	numberOfSubmissions: countOf(form.numberOfSubmissions),
+	seenAt,
+})
+
+/** The reply of `/users/me`. Tally promises no field, so the email stands in for a missing id. */
+export const toUser = (user) => {
+	expectShape(isRecord(user))
+	const userEmail = textOf(user.email) ?? ''
+	const userId = idOf(user.id) ?? userEmail
+	expectShape(userId)
+	const userName = textOf(user.fullName) ?? [user.firstName, user.lastName].map(textOf).filter(Boolean).join(' ')
+	return { userId, userName, userEmail }
+}
+
+/** A page of `/workspaces`. */
+export const toWorkspacesPage = (reply) =>
+	pageOf(reply, 'items', ({ id, name }) => ({ id: idOf(id), name: textOf(name) ?? 'Untitled workspace' }))
+
+/** A page of `/forms`. `seenAt` is when it was asked for: it tells which of two copies of a form is newer. */
+export const toFormsPage = (reply, seenAt) => ({
+	...pageOf(reply, 'items', (form) => toForm(form, seenAt)),
+	total: countOf(reply.total),
+})
+
+/** The reply of `/forms/<id>`. */
+export const toFormDetail = (form, seenAt) => {
+	expectShape(idOf(form?.id))
+	return {
+		...toForm(form, seenAt),
+		numberOfQuestions: Array.isArray(form.blocks) ? countQuestions(form.blocks) : null,
+	}
+}

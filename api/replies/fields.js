@@ -1,0 +1,40 @@
+/** Readers for single fields of a reply, any of which may be missing, null or of another type. */
+import { ApiError, Failure } from '../failures'
+
+/** Whether a JSON value is an object with named fields. */
+export const isRecord = (value) => typeof value === 'object' && value !== null && !Array.isArray(value)
+
+/** The records in a value that should be an array of them. */
+export const recordsOf = (value) => (Array.isArray(value) ? value.filter(isRecord) : [])
+
+/** Trimmed text, or null where there is none. */
+export const textOf = (value) => (typeof value === 'string' && value.trim()) || null
+
+/** An id that can stand in a URL's path, or null. Dots and half characters cannot be encoded there. */
+export const idOf = (value) => {
+	const id = typeof value === 'number' ? String(value) : textOf(value)
+	return id && !/^\.+$|\p{Surrogate}/u.test(id) ? id : null
+}
+
+/** An ISO date and time, or null. */
+export const instantOf = (value) =>
+	typeof value === 'string' && /^\d{4}-\d\d-\d\d/.test(value) && !Number.isNaN(Date.parse(value)) ? value : null
+
+/** A whole number from zero up, or null. */
+export const countOf = (value) => (Number.isInteger(value) && value >= 0 ? value : null)
+
+/** Refuses a reply that is not what Tally sends, such as a Wi-Fi login page's. */
+export const expectShape = (isAsExpected) => {
+	if (!isAsExpected) throw new ApiError(Failure.SERVER)
+}
+
+/** One page of a list. A record with no id is skipped, but junk never passes for an empty page. */
+export const pageOf = (reply, field, toRow) => {
+	const items = reply?.[field]
+	expectShape(Array.isArray(items))
+	const rows = recordsOf(items)
+		.filter((item) => idOf(item.id))
+		.map(toRow)
+	expectShape(rows.length > 0 || items.length === 0)
+	return { rows, hasMore: reply.hasMore === true && rows.length > 0 }
+}
