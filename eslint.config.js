@@ -71,6 +71,12 @@ module.exports = [
 	...Object.entries(NATIVE_OWNERS).map(([name, owner]) => importRule(owner, owner.split('/')[0], name)),
 	// A log line is the easiest way for a token or a signed file address to leak.
 	{ files: ['**/*.{js,jsx}'], ignores: ['**/*.test.*', 'testing/**'], rules: { 'no-console': 'error' } },
-	{ files: ['**/*.mjs', 'preview/**'], languageOptions: { globals: { ...globals.node, ...globals.browser } } },
-	{ files: ['**/*.test.{js,jsx}', 'testing/**'], languageOptions: { globals: { ...globals.node, ...globals.jest } } },
+	{
+		files: ['**/*.mjs', 'preview/**'],
+		languageOptions: { globals: { ...globals.node, ...globals.browser } },
+	},
+	{
+		files: ['**/*.test.{js,jsx}', 'testing/**'],
+		languageOptions: { globals: { ...globals.node, ...globals.jest } },
+	},
 ]

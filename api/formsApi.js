@@ -24,7 +24,9 @@ export const createFormsApi = (caller) => ({
 		const byId = new Map()
 		for (let page = 1; ; page++) {
 			const known = byId.size
-			const { rows, hasMore } = toWorkspacesPage(await getJson({ path: '/workspaces', params: { page } }, caller))
+			const { rows, hasMore } = toWorkspacesPage(
+				await getJson({ path: '/workspaces', params: { page } }, caller),
+			)
 			rows.forEach((workspace) => byId.set(workspace.id, workspace))
 			if (!hasMore || byId.size === known) return [...byId.values()]
 		}

@@ -51,7 +51,8 @@ export const toUser = (user) => {
 	const userEmail = textOf(user.email) ?? ''
 	const userId = idOf(user.id) ?? userEmail
 	expectShape(userId)
-	const userName = textOf(user.fullName) ?? [user.firstName, user.lastName].map(textOf).filter(Boolean).join(' ')
+	const userName =
+		textOf(user.fullName) ?? [user.firstName, user.lastName].map(textOf).filter(Boolean).join(' ')
 	return { userId, userName, userEmail }
 }
 

@@ -46,7 +46,9 @@ const matrixLines = (answer, question) => {
 			return { id, index: index < 0 ? fields.length : index }
 		})
 		.sort((a, b) => a.index - b.index)
-		.map(({ id, index }, position) => labelled(rowName(fields[index], question) ?? `Row ${position + 1}`, answer[id]))
+		.map(({ id, index }, position) =>
+			labelled(rowName(fields[index], question) ?? `Row ${position + 1}`, answer[id]),
+		)
 		.filter(Boolean)
 }
 

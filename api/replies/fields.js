@@ -18,7 +18,9 @@ export const idOf = (value) => {
 
 /** An ISO date and time, or null. */
 export const instantOf = (value) =>
-	typeof value === 'string' && /^\d{4}-\d\d-\d\d/.test(value) && !Number.isNaN(Date.parse(value)) ? value : null
+	typeof value === 'string' && /^\d{4}-\d\d-\d\d/.test(value) && !Number.isNaN(Date.parse(value))
+		? value
+		: null
 
 /** A whole number from zero up, or null. */
 export const countOf = (value) => (Number.isInteger(value) && value >= 0 ? value : null)

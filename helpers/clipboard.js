@@ -1,0 +1,7 @@
+import Clipboard from '@react-native-clipboard/clipboard'
+
+/** The clipboard's text. iOS may ask the user first, so call this only on a tap. */
+export const readClipboard = () => Clipboard.getString()
+
+/** Replaces what the clipboard holds. */
+export const writeClipboard = (text) => Clipboard.setString(text)

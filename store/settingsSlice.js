@@ -1,0 +1,45 @@
+import { createSlice } from '@reduxjs/toolkit'
+
+import { accountRemoved, launched } from './events'
+import { load } from './load'
+import { WORKSPACES } from './queries'
+
+export const ALL_WORKSPACES = 'all'
+
+const settingsSlice = createSlice({
+	name: 'settings',
+	initialState: { theme: 'system', workspaceFilters: {} },
+	reducers: {
+		themeChosen(state, { payload: theme }) {
+			state.theme = theme
+		},
+		workspaceChosen(state, { payload: { accountId, workspaceId } }) {
+			state.workspaceFilters[accountId] = workspaceId
+		},
+	},
+	extraReducers: (builder) =>
+		builder
+			.addCase(launched, (state, { payload }) => payload.settings)
+			.addCase(accountRemoved, (state, { payload: accountId }) => {
+				delete state.workspaceFilters[accountId]
+			})
+			// Only a complete list from Tally shows that the chosen workspace is gone.
+			.addCase(load.fulfilled, (state, { payload: { data }, meta: { arg } }) => {
+				if (arg.query.path !== WORKSPACES.path) return
+				const chosen = state.workspaceFilters[arg.accountId]
+				if (chosen !== ALL_WORKSPACES && !data.some(({ id }) => id === chosen)) {
+					delete state.workspaceFilters[arg.accountId]
+				}
+			}),
+})
+
+export const { themeChosen, workspaceChosen } = settingsSlice.actions
+
+/** "system", "light" or "dark". */
+export const selectTheme = (state) => state.settings.theme
+
+/** The open account's workspace id, or `ALL_WORKSPACES`. */
+export const selectWorkspaceFilter = ({ settings, accounts }) =>
+	settings.workspaceFilters[accounts.activeAccountId] ?? ALL_WORKSPACES
+
+export default settingsSlice
