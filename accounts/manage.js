@@ -1,0 +1,56 @@
+/** Switching between saved accounts, and removing them. Both are thunks. */
+import { deleteDownloads } from '../files/downloads'
+import { selectAccounts, selectActiveAccount } from '../store/accountsSlice'
+import { accountOpened, accountRemoved } from '../store/events'
+import { deleteCache } from '../store/savedCache'
+import { toastShown } from '../store/toastSlice'
+import { deleteToken } from './keychain'
+
+const opening = (cache) => accountOpened({ accountId: cache.accountId, at: new Date().toISOString(), cache })
+
+const findAccount = (state, accountId) => selectAccounts(state).find(({ id }) => id === accountId)
+
+const mostRecentlyUsed = (accounts) =>
+	accounts.reduce(
+		(latest, account) => (account.lastUsedAt >= latest.lastUsedAt ? account : latest),
+		accounts[0],
+	)
+
+/** Opens another account, with what the phone has cached for it. */
+export const switchAccount =
+	(accountId) =>
+	(dispatch, getState, { disk }) =>
+		disk.inTurn(async () => {
+			const account = findAccount(getState(), accountId)
+			if (!account || account === selectActiveAccount(getState())) return
+			dispatch(opening(await disk.openCache(accountId, getState().cache)))
+		})
+
+/** Deletes all that the phone holds for an account. A step that fails does not stop the others. */
+export const removeAccount =
+	(accountId) =>
+	(dispatch, getState, { disk }) =>
+		disk.inTurn(async () => {
+			const account = findAccount(getState(), accountId)
+			if (!account) return
+			if (account === selectActiveAccount(getState())) {
+				const next = mostRecentlyUsed(selectAccounts(getState()).filter((each) => each !== account))
+				dispatch(opening(await disk.openCache(next?.id ?? null)))
+			}
+			dispatch(accountRemoved(accountId))
+
+			// The record goes first: whatever outlives it is a leftover, which the next launch deletes.
+			await disk.saveState(getState())
+			const [token] = await Promise.allSettled([
+				deleteToken(account.tokenRef),
+				deleteCache(accountId),
+				deleteDownloads(accountId),
+			])
+			if (!token.value) {
+				dispatch(
+					toastShown({
+						text: "Account removed. Its token couldn't be deleted yet, so the next launch will try again.",
+					}),
+				)
+			}
+		})
