@@ -1,0 +1,24 @@
+import { useState } from 'react'
+import { GestureHandlerRootView } from 'react-native-gesture-handler'
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context'
+import { Provider } from 'react-redux'
+
+import { readToken } from './accounts/keychain'
+import Root from './screens/Root'
+import { createStore } from './store'
+
+/** The app: its store and the providers that every screen needs. */
+const App = () => {
+	const [store] = useState(() => createStore({ readToken }))
+	return (
+		<Provider store={store}>
+			<GestureHandlerRootView>
+				<SafeAreaProvider initialMetrics={initialWindowMetrics}>
+					<Root />
+				</SafeAreaProvider>
+			</GestureHandlerRootView>
+		</Provider>
+	)
+}
+
+export default App

@@ -1,0 +1,25 @@
+import NetInfo from '@react-native-community/netinfo'
+import { useEffect } from 'react'
+import { AppState } from 'react-native'
+import { useDispatch } from 'react-redux'
+
+import { saveNow } from '../store/autosave'
+import { connectionChanged, enteredForeground } from '../store/deviceSlice'
+
+/** Tells the store about the connection, and about the app leaving and entering the foreground. */
+export const useDeviceEvents = () => {
+	const dispatch = useDispatch()
+
+	useEffect(() => {
+		// Left alone, netinfo polls a third party's address to test the connection.
+		NetInfo.configure({ reachabilityShouldRun: () => false })
+		return NetInfo.addEventListener(({ isConnected }) => dispatch(connectionChanged(isConnected !== false)))
+	}, [dispatch])
+
+	useEffect(() => {
+		const subscription = AppState.addEventListener('change', (state) =>
+			dispatch(state === 'active' ? enteredForeground() : saveNow()),
+		)
+		return () => subscription.remove()
+	}, [dispatch])
+}

@@ -1,0 +1,69 @@
+import { NavigationContainer } from '@react-navigation/native'
+import { createNativeStackNavigator } from '@react-navigation/native-stack'
+
+import { accountName } from '../accounts/names'
+import app from '../app.json'
+import { ROUTES } from '../routes'
+import { useTheme } from '../theme/ThemeContext'
+import { TYPE } from '../theme/tokens'
+import Accounts from './accounts/Accounts'
+import AddAccount from './accounts/AddAccount'
+import FormDetail from './forms/FormDetail'
+import Forms from './forms/Forms'
+import { AccountsButton, SettingsButton } from './forms/HeaderButtons'
+import ResponseDetail from './responses/ResponseDetail'
+import Responses from './responses/Responses'
+import Settings from './settings/Settings'
+import Welcome from './welcome/Welcome'
+
+const Stack = createNativeStackNavigator()
+
+const SCREEN_OPTIONS = {
+	headerTitleAlign: 'center',
+	headerShadowVisible: false,
+	headerBackButtonDisplayMode: 'minimal',
+	headerTitleStyle: {
+		fontFamily: TYPE.subheading.fontFamily,
+		fontSize: TYPE.subheading.fontSize,
+		fontWeight: '500',
+	},
+}
+
+const HOME_BUTTONS = { headerLeft: () => <AccountsButton />, headerRight: () => <SettingsButton /> }
+
+const DOCUMENT_TITLE = { formatter: () => app.displayName }
+
+/** The stack of screens for one account, or for none. */
+const Navigator = ({ account }) => (
+	<NavigationContainer theme={useTheme().navigation} documentTitle={DOCUMENT_TITLE}>
+		<Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+			{account ? (
+				<>
+					<Stack.Screen
+						name={ROUTES.FORMS}
+						component={Forms}
+						options={{ title: accountName(account), ...HOME_BUTTONS }}
+					/>
+					<Stack.Screen name={ROUTES.FORM_DETAIL} component={FormDetail} options={{ title: 'Form' }} />
+					<Stack.Screen name={ROUTES.RESPONSES} component={Responses} options={{ title: 'Responses' }} />
+					<Stack.Screen
+						name={ROUTES.RESPONSE_DETAIL}
+						component={ResponseDetail}
+						options={{ title: 'Response' }}
+					/>
+					<Stack.Screen name={ROUTES.ACCOUNTS} component={Accounts} options={{ title: 'Accounts' }} />
+					<Stack.Screen name={ROUTES.SETTINGS} component={Settings} options={{ title: 'Settings' }} />
+				</>
+			) : (
+				<Stack.Screen name={ROUTES.WELCOME} component={Welcome} options={{ headerShown: false }} />
+			)}
+			<Stack.Screen
+				name={ROUTES.ADD_ACCOUNT}
+				component={AddAccount}
+				options={({ route }) => ({ title: route.params?.isUpdate ? 'Update token' : 'Add account' })}
+			/>
+		</Stack.Navigator>
+	</NavigationContainer>
+)
+
+export default Navigator

@@ -1,0 +1,46 @@
+import { useEffect } from 'react'
+import { useDispatch, useSelector } from 'react-redux'
+
+import { launch } from '../accounts/launch'
+import { useDeviceEvents } from '../hooks/useDeviceEvents'
+import { selectActiveAccount } from '../store/accountsSlice'
+import { selectLaunch } from '../store/deviceSlice'
+import ErrorBoundary from '../ui/ErrorBoundary'
+import FailureScreen from '../ui/FailureScreen'
+import ThemeProvider from '../ui/ThemeProvider'
+import Toast from '../ui/Toast'
+import Navigator from './Navigator'
+
+/** Opens what the phone has saved, then shows the screens of the open account. */
+const Root = () => {
+	const dispatch = useDispatch()
+	const status = useSelector(selectLaunch)
+	const account = useSelector(selectActiveAccount)
+
+	useDeviceEvents()
+	useEffect(() => {
+		dispatch(launch())
+	}, [dispatch])
+
+	// The launch screen's colour shows through until the theme is known.
+	if (status === 'reading') return null
+
+	return (
+		<ThemeProvider>
+			{status === 'failed' ? (
+				<FailureScreen
+					text="Couldn't read the accounts saved on this phone. Nothing has been changed."
+					onRetry={() => dispatch(launch())}
+				/>
+			) : (
+				// Another account, or a new token, gets new screens: no state or request carries over.
+				<ErrorBoundary key={account ? account.id + account.tokenRef : 'nobody'}>
+					<Navigator account={account} />
+				</ErrorBoundary>
+			)}
+			<Toast />
+		</ThemeProvider>
+	)
+}
+
+export default Root

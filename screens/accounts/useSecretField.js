@@ -1,0 +1,44 @@
+import { useEffect, useRef, useState } from 'react'
+import { AppState } from 'react-native'
+
+import { parseToken } from '../../accounts/tokenText'
+import { readClipboard, writeClipboard } from '../../helpers/clipboard'
+
+/** The token field's text, its masking, and its dealings with the clipboard. */
+export const useSecretField = () => {
+	const [text, setText] = useState('')
+	const [isRevealed, setRevealed] = useState(false)
+	// The token that the clipboard is known to hold. Outside the app, the user may copy something else.
+	const onClipboard = useRef(null)
+
+	useEffect(() => {
+		const subscription = AppState.addEventListener('change', (state) => {
+			if (state === 'active') return
+			setRevealed(false)
+			onClipboard.current = null
+		})
+		return () => subscription.remove()
+	}, [])
+
+	return {
+		text,
+		setText,
+		isRevealed,
+		toggleRevealed: () => setRevealed(!isRevealed),
+
+		/** Resolves to whether there was anything to paste. */
+		async paste() {
+			// A one-line field may drop line breaks, which would join the token to the next line.
+			const pasted = (await readClipboard().catch(() => '')).replace(/[\r\n]+/g, ' ').trim()
+			if (!pasted) return false
+			setText(pasted)
+			onClipboard.current = parseToken(pasted).token
+			return true
+		},
+
+		/** Clears the clipboard if it is known to hold this token. */
+		forget(token) {
+			if (onClipboard.current === token) writeClipboard('')
+		},
+	}
+}

@@ -1,0 +1,52 @@
+import { StyleSheet, View } from 'react-native'
+
+import { formatCount, formatDateTime, UNKNOWN } from '../../helpers/format'
+import { ROUTES } from '../../routes'
+import { SPACE } from '../../theme/tokens'
+import Banners from '../../ui/Banners'
+import Button from '../../ui/elements/Button'
+import Text from '../../ui/elements/Text'
+import FactList from '../../ui/FactList'
+import Page from '../../ui/Page'
+import FormBadges from './FormBadges'
+import LinkActions from './LinkActions'
+import { useForm } from './useForm'
+
+/** One form: its link, its figures and the way to its responses. Nothing here waits for a request. */
+const FormDetail = ({ navigation, route }) => {
+	const { form, workspaceName, failure, fetchedAt, retry } = useForm(route.params.form)
+	const viewResponses = () => navigation.navigate(ROUTES.RESPONSES, { formId: form.id, formName: form.name })
+
+	return (
+		<Page
+			header={<Banners failure={failure} fetchedAt={fetchedAt} onRetry={retry} />}
+			footer={<Button label="View responses" icon="inbox" onPress={viewResponses} />}
+		>
+			<View style={styles.heading}>
+				<Text selectable role="heading" variant={form.name.length > 60 ? 'subheading' : 'title'}>
+					{form.name}
+				</Text>
+				<View style={styles.badges}>
+					<FormBadges form={form} />
+				</View>
+			</View>
+			<LinkActions form={form} />
+			<FactList
+				facts={[
+					{ label: 'Submissions', value: formatCount(form.numberOfSubmissions) },
+					{ label: 'Questions', value: formatCount(form.numberOfQuestions), testID: 'question-count' },
+					{ label: 'Workspace', value: workspaceName ?? UNKNOWN },
+					{ label: 'Created', value: formatDateTime(form.createdAt) },
+					{ label: 'Updated', value: formatDateTime(form.updatedAt) },
+				]}
+			/>
+		</Page>
+	)
+}
+
+const styles = StyleSheet.create({
+	heading: { gap: SPACE.sm },
+	badges: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+})
+
+export default FormDetail

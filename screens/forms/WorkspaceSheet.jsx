@@ -1,0 +1,94 @@
+import { useEffect, useRef } from 'react'
+import { StyleSheet, View } from 'react-native'
+import ActionSheet, { ScrollView } from 'react-native-actions-sheet'
+import { useDispatch, useSelector } from 'react-redux'
+
+import { selectActiveAccount } from '../../store/accountsSlice'
+import { workspaceChosen } from '../../store/settingsSlice'
+import { useTheme } from '../../theme/ThemeContext'
+import { SPACE } from '../../theme/tokens'
+import CardRow, { placeIn } from '../../ui/elements/CardRow'
+import Icon from '../../ui/elements/Icon'
+import IconButton from '../../ui/elements/IconButton'
+import Text from '../../ui/elements/Text'
+import Touchable from '../../ui/elements/Touchable'
+import { workspaceOptions } from './workspaceOptions'
+
+/** The workspace picker. It slides up when mounted, and calls `onClose` once it has slid away. */
+const WorkspaceSheet = ({ filter, workspaces, forms, onClose }) => {
+	const dispatch = useDispatch()
+	const { colors } = useTheme()
+	const accountId = useSelector(selectActiveAccount).id
+	const sheet = useRef(null)
+	const options = workspaceOptions(workspaces.data, forms)
+
+	useEffect(() => {
+		sheet.current.show()
+	}, [])
+
+	const choose = (workspaceId) => {
+		dispatch(workspaceChosen({ accountId, workspaceId }))
+		sheet.current.hide()
+	}
+
+	return (
+		<ActionSheet
+			ref={sheet}
+			gestureEnabled
+			onClose={onClose}
+			defaultOverlayOpacity={0.6}
+			containerStyle={{ ...styles.sheet, backgroundColor: colors.background }}
+			indicatorStyle={{ ...styles.handle, backgroundColor: colors.divider }}
+		>
+			<View style={styles.header}>
+				<Text role="heading" variant="heading">
+					Workspaces
+				</Text>
+				<IconButton icon="xmark" label="Close" color="mutedText" onPress={() => sheet.current.hide()} />
+			</View>
+			<ScrollView contentContainerStyle={styles.options}>
+				{options.map(({ id, name, formCount }, index) => (
+					<CardRow key={id} {...placeIn(options, index)}>
+						<Touchable
+							testID="workspace-option"
+							role="radio"
+							aria-checked={id === filter}
+							aria-label={`${name}, ${formCount} ${formCount === '1' ? 'form' : 'forms'}`}
+							onPress={() => choose(id)}
+							style={styles.option}
+						>
+							<Text variant="strong" numberOfLines={2} style={styles.name}>
+								{name}
+							</Text>
+							{id === filter && <Icon name="circle-check" color="primaryText" />}
+							<Text color="mutedText">{formCount}</Text>
+						</Touchable>
+					</CardRow>
+				))}
+				{!workspaces.data && (
+					<Text variant="small" color="mutedText" style={styles.note}>
+						{workspaces.failure ? "Couldn't load the workspaces." : 'Loading the workspaces…'}
+					</Text>
+				)}
+			</ScrollView>
+		</ActionSheet>
+	)
+}
+
+const styles = StyleSheet.create({
+	sheet: { maxHeight: '85%', borderTopLeftRadius: SPACE.lg, borderTopRightRadius: SPACE.lg },
+	handle: { width: 40, marginTop: SPACE.sm },
+	header: {
+		flexDirection: 'row',
+		alignItems: 'center',
+		justifyContent: 'space-between',
+		paddingStart: SPACE.md,
+		paddingEnd: SPACE.sm,
+	},
+	options: { padding: SPACE.md, paddingTop: SPACE.sm },
+	option: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, padding: SPACE.md },
+	name: { flex: 1 },
+	note: { paddingTop: SPACE.md },
+})
+
+export default WorkspaceSheet

@@ -1,0 +1,53 @@
+import { useState } from 'react'
+import { ActivityIndicator, StyleSheet, View } from 'react-native'
+import { useDispatch } from 'react-redux'
+
+import { openFile } from '../../files/openFile'
+import { announce } from '../../helpers/announce'
+import { useTask } from '../../hooks/useTask'
+import { useTheme } from '../../theme/ThemeContext'
+import { SPACE, TOUCH } from '../../theme/tokens'
+import Icon from '../../ui/elements/Icon'
+import Text from '../../ui/elements/Text'
+import TextButton from '../../ui/elements/TextButton'
+import Notice from '../../ui/Notice'
+
+/** An uploaded file's name, with Open. Leaving the screen cancels its download. */
+const FileAnswer = ({ file }) => {
+	const dispatch = useDispatch()
+	const { colors } = useTheme()
+	const { isRunning, run } = useTask()
+	const [problem, setProblem] = useState(null)
+
+	const open = async (signal) => {
+		setProblem(null)
+		const message = await dispatch(openFile(file, signal))
+		setProblem(message)
+		if (message) announce(message)
+	}
+
+	return (
+		<>
+			<View style={styles.file}>
+				<Icon name="paperclip" size={14} color="mutedText" />
+				<Text selectable style={styles.name}>
+					{file.name}
+				</Text>
+				{isRunning ? (
+					<ActivityIndicator aria-label="Downloading" color={colors.primaryText} style={styles.spinner} />
+				) : (
+					<TextButton label="Open" aria-label={`Open ${file.name}`} onPress={() => run(open)} />
+				)}
+			</View>
+			{problem && <Notice tone="danger" icon="circle-exclamation" text={problem} />}
+		</>
+	)
+}
+
+const styles = StyleSheet.create({
+	file: { minHeight: TOUCH, flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+	name: { flex: 1 },
+	spinner: { paddingHorizontal: SPACE.lg },
+})
+
+export default FileAnswer

@@ -1,0 +1,46 @@
+import { StyleSheet, View } from 'react-native'
+
+import { useTheme } from '../theme/ThemeContext'
+import { RADIUS, SPACE, TOUCH } from '../theme/tokens'
+import Icon from './elements/Icon'
+import Text from './elements/Text'
+
+/** A tinted message with an icon, an optional second line and an optional trailing `action`. */
+const Notice = ({ tone, icon, text, textTestID, detail, action, ...props }) => {
+	const { colors } = useTheme()
+	const ink = `${tone}Text`
+	return (
+		<View
+			style={[styles.notice, { backgroundColor: colors[`${tone}Tint`] }, !action && styles.padded]}
+			{...props}
+		>
+			<Icon name={icon} size={16} color={ink} />
+			<View style={styles.words}>
+				<Text variant="label" color={ink} testID={textTestID}>
+					{text}
+				</Text>
+				{detail && (
+					<Text variant="small" color={ink}>
+						{detail}
+					</Text>
+				)}
+			</View>
+			{action}
+		</View>
+	)
+}
+
+const styles = StyleSheet.create({
+	notice: {
+		minHeight: TOUCH,
+		flexDirection: 'row',
+		alignItems: 'center',
+		gap: SPACE.sm,
+		paddingStart: SPACE.md,
+		borderRadius: RADIUS.field,
+	},
+	padded: { paddingEnd: SPACE.md },
+	words: { flex: 1, paddingVertical: SPACE.sm, paddingStart: SPACE.xs },
+})
+
+export default Notice

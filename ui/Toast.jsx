@@ -1,0 +1,61 @@
+import { useEffect } from 'react'
+import { StyleSheet } from 'react-native'
+import { Snackbar } from 'react-native-paper'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { useDispatch, useSelector } from 'react-redux'
+
+import { announce } from '../helpers/announce'
+import { copyLink } from '../links/actions'
+import { toastDismissed } from '../store/toastSlice'
+import { RADIUS, SPACE, TOUCH } from '../theme/tokens'
+
+const SHORTEST_MS = 2000
+const MS_PER_CHARACTER = 70
+const WITH_ACTION_MS = 8000
+const SHORT_TEXT = 20
+
+/** The app's one toast. It sits at the top, since Android shows its own clipboard preview at the bottom. */
+const Toast = () => {
+	const dispatch = useDispatch()
+	const { top } = useSafeAreaInsets()
+	const { serial, message } = useSelector((state) => state.toast)
+
+	useEffect(() => {
+		if (message) announce(message.text)
+	}, [message])
+
+	if (!message) return null
+	const { text, linkToCopy } = message
+	return (
+		<Snackbar
+			key={serial}
+			visible
+			duration={linkToCopy ? WITH_ACTION_MS : Math.max(SHORTEST_MS, text.length * MS_PER_CHARACTER)}
+			onDismiss={() => dispatch(toastDismissed(serial))}
+			action={
+				linkToCopy && {
+					label: 'Copy',
+					onPress: () => dispatch(copyLink(linkToCopy)),
+					contentStyle: styles.action,
+				}
+			}
+			// It is announced above, on both platforms, and lets taps through to the header under it.
+			accessibilityLiveRegion="none"
+			pointerEvents={linkToCopy ? 'box-none' : 'none'}
+			wrapperStyle={[styles.wrapper, { top }]}
+			style={[styles.toast, text.length <= SHORT_TEXT && styles.short]}
+		>
+			{text}
+		</Snackbar>
+	)
+}
+
+const styles = StyleSheet.create({
+	wrapper: { bottom: 'auto', paddingBottom: 0 },
+	toast: { marginHorizontal: SPACE.md, borderRadius: RADIUS.card },
+	// Leaves the header's buttons in view.
+	short: { marginHorizontal: TOUCH + SPACE.lg },
+	action: { minHeight: TOUCH },
+})
+
+export default Toast

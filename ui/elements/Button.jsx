@@ -1,0 +1,51 @@
+import { ActivityIndicator, StyleSheet } from 'react-native'
+
+import { useTheme } from '../../theme/ThemeContext'
+import { RADIUS, SPACE } from '../../theme/tokens'
+import Icon from './Icon'
+import Text from './Text'
+import Touchable from './Touchable'
+
+const LOOKS = {
+	primary: { fill: 'primary', ink: 'onPrimary' },
+	secondary: { fill: 'primaryTint', ink: 'primaryText' },
+	disabled: { fill: 'mutedTint', ink: 'mutedText' },
+}
+
+/** A screen's main action, or with `kind="secondary"` a quieter one of the same size. */
+const Button = ({ label, icon, kind = 'primary', isBusy = false, disabled = false, ...props }) => {
+	const { colors } = useTheme()
+	const { fill, ink } = LOOKS[disabled ? 'disabled' : kind]
+	return (
+		<Touchable
+			shrinks
+			aria-label={label}
+			aria-busy={isBusy}
+			disabled={disabled}
+			style={[styles.button, { backgroundColor: colors[fill] }]}
+			{...props}
+		>
+			{isBusy ? <ActivityIndicator color={colors[ink]} /> : icon && <Icon name={icon} color={ink} />}
+			<Text variant="strong" color={ink} style={styles.label}>
+				{label}
+			</Text>
+		</Touchable>
+	)
+}
+
+const styles = StyleSheet.create({
+	button: {
+		minHeight: 56,
+		flexDirection: 'row',
+		alignItems: 'center',
+		justifyContent: 'center',
+		gap: SPACE.sm,
+		paddingVertical: SPACE.sm,
+		paddingHorizontal: SPACE.lg,
+		borderRadius: RADIUS.card,
+		borderCurve: 'continuous',
+	},
+	label: { flexShrink: 1, textAlign: 'center' },
+})
+
+export default Button

@@ -1,0 +1,35 @@
+import { StyleSheet, View } from 'react-native'
+
+import { useTheme } from '../../theme/ThemeContext'
+import { RADIUS } from '../../theme/tokens'
+
+/** One row of a group. The rows together form a card, so each needs to know if it is an outer one. */
+const CardRow = ({ isFirst = true, isLast = true, style, children, ...props }) => {
+	const { colors } = useTheme()
+	return (
+		<View
+			style={[
+				styles.row,
+				{ backgroundColor: colors.surface, borderTopColor: colors.divider },
+				isFirst ? styles.first : styles.divided,
+				isLast && styles.last,
+				style,
+			]}
+			{...props}
+		>
+			{children}
+		</View>
+	)
+}
+
+/** The `isFirst` and `isLast` of the row at `index` in `rows`. */
+export const placeIn = (rows, index) => ({ isFirst: index === 0, isLast: index === rows.length - 1 })
+
+const styles = StyleSheet.create({
+	row: { overflow: 'hidden', borderCurve: 'continuous' },
+	divided: { borderTopWidth: StyleSheet.hairlineWidth },
+	first: { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
+	last: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
+})
+
+export default CardRow

@@ -1,0 +1,20 @@
+import { FontAwesome6 } from '@react-native-vector-icons/fontawesome6/static'
+
+import { useTheme } from '../../theme/ThemeContext'
+
+/** A glyph in a theme colour, or any other. It is decoration, so screen readers pass over it. */
+const Icon = ({ name, size = 18, color = 'text', style }) => {
+	const { colors } = useTheme()
+	return (
+		<FontAwesome6
+			aria-hidden
+			iconStyle="solid"
+			name={name}
+			size={size}
+			color={colors[color] ?? color}
+			style={style}
+		/>
+	)
+}
+
+export default Icon
