@@ -1,0 +1,8 @@
+import '../index'
+import './page.css'
+
+import { AppRegistry } from 'react-native'
+
+import app from '../app.json'
+
+AppRegistry.runApplication(app.name, { rootTag: document.getElementById('root') })

@@ -1,0 +1,46 @@
+@font-face {
+	font-family: 'Rubik-Regular';
+	font-weight: 100 900;
+	src: url('../assets/fonts/Rubik-Regular.ttf');
+}
+@font-face {
+	font-family: 'Rubik-Medium';
+	font-weight: 100 900;
+	src: url('../assets/fonts/Rubik-Medium.ttf');
+}
+@font-face {
+	font-family: 'Rubik-SemiBold';
+	font-weight: 100 900;
+	src: url('../assets/fonts/Rubik-SemiBold.ttf');
+}
+@font-face {
+	font-family: 'FontAwesome6Free-Solid';
+	font-weight: 100 900;
+	src: url('../node_modules/@react-native-vector-icons/fontawesome6/fonts/FontAwesome6_Solid.ttf');
+}
+
+html,
+body,
+#root {
+	height: 100%;
+	margin: 0;
+	overflow: hidden;
+}
+#root {
+	display: flex;
+}
+
+/* A field shows its focus with its own border. */
+input {
+	outline: none;
+}
+
+/* A phone's header has margins and a thumb-sized back button of its own. */
+[aria-label$='back'] {
+	min-width: 44px;
+	min-height: 44px;
+}
+[aria-label='Accounts'],
+[aria-label='Settings'] {
+	margin-inline: 12px;
+}
