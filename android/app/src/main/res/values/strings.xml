@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">OnlineFormManager</string>
+    <string name="app_name">Online Form Manager</string>
 </resources>

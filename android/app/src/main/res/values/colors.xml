@@ -1,0 +1,3 @@
+<resources>
+    <color name="brand">#6759EF</color>
+</resources>
