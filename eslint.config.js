@@ -59,7 +59,7 @@ module.exports = [
 		},
 		plugins: { jsdoc },
 		rules: {
-			curly: ['error', 'multi-line'],
+			curly: 'off',
 			'no-unused-vars': ['error', { ignoreRestSiblings: true }],
 			'jsdoc/require-jsdoc': [
 				'error',

@@ -8,7 +8,8 @@ import { isHttps } from './address'
 
 const DOUBLE_TAP_MS = 1000
 
-let lastOpened = { url: null, at: 0 }
+/** The links opened in the last moment. */
+const justOpened = new Set()
 
 /** Puts exactly this address on the clipboard, and says so. */
 export const copyLink = (url) => (dispatch) => {
@@ -23,8 +24,9 @@ export const openLink = (url) => async (dispatch) => {
 		dispatch(toastShown({ text: "This link isn't a secure web address, so it wasn't opened" }))
 		return
 	}
-	if (url === lastOpened.url && Math.abs(Date.now() - lastOpened.at) < DOUBLE_TAP_MS) return
-	lastOpened = { url, at: Date.now() }
+	if (justOpened.has(url)) return
+	justOpened.add(url)
+	setTimeout(() => justOpened.delete(url), DOUBLE_TAP_MS)
 	try {
 		// `canOpenURL` is not asked: since Android 11 it says no even where a browser exists.
 		// Android matches schemes by case.

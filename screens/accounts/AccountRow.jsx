@@ -29,7 +29,7 @@ const AccountRow = ({ account, isActive, place, onPress, onRemove }) => {
 				swipeable.current.close()
 				onRemove()
 			}}
-			style={[styles.remove, { backgroundColor: colors.danger }]}
+			style={[styles.remove, isSwiped && { backgroundColor: colors.danger }]}
 		>
 			<Icon name="trash" color="onPrimary" />
 			<Text variant="label" color="onPrimary">
@@ -44,8 +44,8 @@ const AccountRow = ({ account, isActive, place, onPress, onRemove }) => {
 				ref={swipeable}
 				overshootRight={false}
 				renderRightActions={renderRemove}
-				onSwipeableWillOpen={() => setSwiped(true)}
-				onSwipeableWillClose={() => setSwiped(false)}
+				onSwipeableOpenStartDrag={() => setSwiped(true)}
+				onSwipeableClose={() => setSwiped(false)}
 				childrenContainerStyle={{ backgroundColor: colors.surface }}
 			>
 				<Touchable

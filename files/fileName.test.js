@@ -1,0 +1,24 @@
+import fc from 'fast-check'
+
+import { safeFileName } from './fileName'
+
+test.each([
+	['résumé 2.pdf', 'résumé 2.pdf'],
+	['../../a.pdf', 'a.pdf'],
+	['a/b\\c?.png', 'a_b_c_.png'],
+	['..', 'file'],
+	['😀.jpg', 'file.jpg'],
+	['notes', 'notes'],
+	[`${'x'.repeat(300)}.docx`, `${'x'.repeat(50)}.docx`],
+])('%s is saved as %s', (name, saved) => {
+	expect(safeFileName(name)).toBe(saved)
+})
+
+test('any name becomes one visible path part of a legal length', () => {
+	fc.assert(
+		fc.property(fc.oneof(fc.string({ unit: 'binary', maxLength: 300, size: 'max' }), fc.string()), (name) => {
+			expect(safeFileName(name)).toMatch(/^[^./\\\p{C}][^/\\\p{C}]*$/u)
+			expect(Buffer.byteLength(safeFileName(name))).toBeLessThanOrEqual(255)
+		}),
+	)
+})

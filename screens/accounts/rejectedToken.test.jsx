@@ -1,0 +1,110 @@
+import { screen } from '@testing-library/react-native'
+
+import { FAULTS } from '../../api/standIn'
+import { BAKERY_TOKEN, STUDIO_TOKEN } from '../../api/standIn/demoAccounts'
+import {
+	goBack,
+	headerTitle,
+	launchConnected,
+	leaveFor,
+	pull,
+	relaunch,
+	submitToken,
+	tap,
+	titlesOf,
+	wait,
+} from '../../testing/app'
+import { phone } from '../../testing/phone'
+import { takeRequests, tally } from '../../testing/tally'
+
+const BANNER = 'Token rejected — update it'
+const NEW_TOKEN = 'tly-SecondStudioKey0123'
+
+const revoke = async () => {
+	tally.accounts[0].token = NEW_TOKEN
+	await pull()
+}
+
+beforeEach(() => launchConnected(STUDIO_TOKEN, 'Design'))
+
+test('a 401 on any screen marks the account', async () => {
+	tally.fail(FAULTS.unauthorized)
+	await tap('Project brief')
+	expect(titlesOf('banner')).toEqual([BANNER])
+	await goBack()
+	expect(titlesOf('banner')).toEqual([BANNER])
+})
+
+test('the mark survives a relaunch with the token and the cache, until a request succeeds', async () => {
+	await revoke()
+	tally.accounts[0].token = STUDIO_TOKEN
+	const release = tally.hold(/./)
+	await relaunch()
+	expect(titlesOf('banner')).toEqual([BANNER])
+	expect(titlesOf('form-row')).toContain('Project brief')
+	expect(phone.tokens()).toEqual([STUDIO_TOKEN])
+
+	release()
+	await wait()
+	expect(titlesOf('banner')).toEqual([])
+	expect(phone.savedAccounts()[0].needsNewToken).toBe(false)
+})
+
+test('a success from before the 401 does not clear the mark', async () => {
+	const release = tally.hold(/^\/forms\//)
+	await tap('Project brief')
+	await goBack()
+	await revoke()
+	release()
+	await wait()
+	expect(titlesOf('banner')).toEqual([BANNER])
+})
+
+test('the banner leads to the label filled in, and a late 401 does not mark the new token', async () => {
+	await revoke()
+	const release = tally.hold(/^\/forms/, { times: 1 })
+	await pull()
+	await tap(BANNER)
+	expect(screen.getByLabelText('Label')).toHaveDisplayValue('Design')
+	await submitToken(NEW_TOKEN)
+
+	release()
+	await wait()
+	expect(headerTitle()).toBe('Design')
+	expect(titlesOf('banner')).toEqual([])
+	expect(phone.savedAccounts()).toMatchObject([{ needsNewToken: false }])
+	expect(phone.tokens()).toEqual([NEW_TOKEN])
+})
+
+test("another user's token becomes its own account, without the old label or cache", async () => {
+	await revoke()
+	await tap(BANNER)
+	tally.hold(/^\/forms/)
+	await submitToken(BAKERY_TOKEN)
+	expect(
+		screen.getByText('That token belongs to Sample Bakery, so it was added as its own account.'),
+	).toBeOnTheScreen()
+	expect(titlesOf('form-row')).toEqual([])
+	expect(phone.savedAccounts()).toMatchObject([{ label: 'Design', needsNewToken: true }, { label: null }])
+})
+
+test('a missing keychain entry asks for a new token, with no request', async () => {
+	phone.keychain.clear()
+	takeRequests()
+	await relaunch()
+	expect(titlesOf('banner')).toEqual([BANNER])
+	expect(takeRequests()).toEqual([])
+})
+
+test('a keychain read that throws marks nothing, and is tried again in the foreground', async () => {
+	phone.fail(/keychain\.get/)
+	await relaunch()
+	expect(titlesOf('banner')).toEqual(["Couldn't read the token from this phone's secure storage"])
+	expect(screen.getByLabelText('Retry')).toBeOnTheScreen()
+	expect(titlesOf('form-row')).toContain('Project brief')
+	expect(phone.savedAccounts()[0].needsNewToken).toBe(false)
+
+	phone.recover()
+	await leaveFor(1000)
+	expect(titlesOf('banner')).toEqual([])
+})

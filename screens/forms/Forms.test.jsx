@@ -1,0 +1,173 @@
+import { screen } from '@testing-library/react-native'
+
+import { FAULTS } from '../../api/standIn'
+import { BAKERY_TOKEN } from '../../api/standIn/demoAccounts'
+import { makeAccount, makeWorkspace } from '../../api/standIn/generate'
+import {
+	connectAnother,
+	launchConnected,
+	listRows,
+	openWorkspaces,
+	pickWorkspace,
+	pull,
+	relaunch,
+	scrollTo,
+	setOffline,
+	switchTo,
+	tap,
+	textsOf,
+	titlesOf,
+	wait,
+} from '../../testing/app'
+import { phone } from '../../testing/phone'
+import { takeRequests, tally } from '../../testing/tally'
+
+const EMPTY = 'No forms in this workspace. Create forms on the web dashboard.'
+
+/** Connects an account of 130 forms, the last of which is alone in the workspace "Far". */
+const connectLarge = async () => {
+	const account = makeAccount('Large', { forms: 130 })
+	account.workspaces.push(makeWorkspace('far', 'Far'))
+	Object.assign(account.forms.at(-1), { workspaceId: 'far', name: 'On page 3' })
+	tally.accounts.push(account)
+	await launchConnected(account.token)
+	return account
+}
+
+test('a row has the name, status, submission count and updated date', async () => {
+	await launchConnected()
+	expect(textsOf('form-row').slice(1, 7)).toEqual([
+		['Customer feedback', 'Published', '123 submissions', 'Updated Jan 4, 2027'],
+		['Spring campaign', 'Draft', '0 submissions', 'Updated Jan 3, 2027'],
+		['Winter party RSVP', 'Published', 'Closed', '42 submissions', 'Updated Jan 1, 2027'],
+		['Contact us', 'Published', '1 submission', 'Updated Dec 31, 2026'],
+		['Untitled form', 'Blank', '0 submissions', 'Updated Dec 30, 2026'],
+		['Old price request', 'Deleted', '0 submissions', 'Updated Dec 28, 2026'],
+	])
+})
+
+test('the detail has every field, and a dash for the question count until it is known', async () => {
+	await launchConnected()
+	const release = tally.hold(/./)
+	await tap('Project brief')
+	expect(screen.getByTestId('question-count')).toHaveTextContent('—')
+	release()
+	await wait()
+	expect(screen.getByTestId('question-count')).toHaveTextContent('19')
+	for (const text of ['Published', '2', 'Client work', 'Nov 29, 2026 4:20 AM', 'Jan 5, 2027 4:20 PM']) {
+		expect(screen.getByText(text)).toBeOnTheScreen()
+	}
+})
+
+test('forms load in 50s as they are scrolled, and a pull costs one page', async () => {
+	await connectLarge()
+	takeRequests()
+	await scrollTo(49)
+	await scrollTo(99)
+	await scrollTo(129)
+	expect(titlesOf('form-row')).toContain('On page 3')
+	expect(takeRequests()).toEqual(['/forms?page=2&limit=50', '/forms?page=3&limit=50'])
+
+	await scrollTo(0)
+	await pull()
+	expect(takeRequests()).toEqual(['/forms?page=1&limit=50', '/workspaces?page=1'])
+	expect(listRows()).toHaveLength(50)
+})
+
+test('the sheet lists every workspace, and its counts read as incomplete until all pages are in', async () => {
+	await launchConnected()
+	const release = tally.hold(/page=2/)
+	await openWorkspaces()
+	expect(textsOf('workspace-option').map(([, count]) => count)).toEqual(['50+', '24+', '26+', '0+', '0+'])
+
+	release()
+	await wait()
+	expect(textsOf('workspace-option')).toEqual([
+		['All workspaces', '63'],
+		['Client work', '30'],
+		['Marketing', '33'],
+		['Archive', '0'],
+		['Untitled workspace', '0'],
+	])
+})
+
+test('an empty workspace says so, and offers the dashboard', async () => {
+	await launchConnected()
+	await pickWorkspace('Archive')
+	expect(screen.getByText(EMPTY)).toBeOnTheScreen()
+	await tap('Open dashboard')
+	expect(phone.opened).toEqual(['https://tally.so/dashboard'])
+})
+
+describe('a workspace whose only form is on page 3', () => {
+	test('is never called empty, and shows that form', async () => {
+		await connectLarge()
+		const release = tally.hold(/page=3/)
+		await pickWorkspace('Far')
+		expect(screen.queryByText(EMPTY)).toBeNull()
+		release()
+		await wait()
+		expect(titlesOf('form-row')).toEqual(['On page 3'])
+	})
+
+	test('shows it with no wait after a relaunch, and all through a pull', async () => {
+		await connectLarge()
+		await pickWorkspace('Far')
+		tally.hold(/page=3/)
+		await relaunch()
+		expect(titlesOf('form-row')).toEqual(['On page 3'])
+		await pull()
+		expect(titlesOf('form-row')).toEqual(['On page 3'])
+	})
+})
+
+test('the filter is kept for each account', async () => {
+	await launchConnected(BAKERY_TOKEN)
+	await pickWorkspace('Staff')
+	await connectAnother(tally.accounts[0].token)
+	expect(titlesOf('workspace-chip')).toEqual(['All workspaces'])
+	await switchTo('Sample Bakery')
+	expect(titlesOf('workspace-chip')).toEqual(['Staff'])
+})
+
+test('the filter resets when its workspace is gone, and not when a request fails', async () => {
+	await launchConnected(BAKERY_TOKEN)
+	await pickWorkspace('Staff')
+	tally.accounts[1].workspaces.pop()
+	tally.fail(FAULTS.serverError, { match: /workspaces/, times: 1 })
+	await pull()
+	expect(titlesOf('workspace-chip')).toEqual(['Staff'])
+
+	await tap('Retry')
+	expect(titlesOf('workspace-chip')).toEqual(['All workspaces'])
+	expect(titlesOf('form-row')).toHaveLength(3)
+})
+
+test('offline, the workspaces and a detail seen before are there, each with its own time', async () => {
+	await launchConnected(BAKERY_TOKEN)
+	await wait(5 * 60_000)
+	await tap('Cake orders')
+	await setOffline(true)
+	jest.setSystemTime(Date.parse('2027-01-07T09:00:00Z'))
+	await relaunch()
+	expect(titlesOf('banner')).toEqual(['Offline — showing data from Jan 6, 2027 10:00 AM'])
+
+	await pickWorkspace('Shop')
+	await tap('Cake orders')
+	expect(screen.getByTestId('question-count')).toHaveTextContent('3')
+	expect(titlesOf('banner')).toEqual(['Offline — showing data from Jan 6, 2027 10:05 AM'])
+})
+
+test('2,000 forms under a filter cost under half the rate limit, and are all cached', async () => {
+	const account = makeAccount('Huge', { forms: 2000 })
+	tally.accounts.push(account)
+	await launchConnected(account.token)
+	await pickWorkspace('Team 2')
+	await wait()
+	expect(listRows()).toHaveLength(1000)
+	expect(takeRequests()).toHaveLength(42)
+
+	await setOffline(true)
+	await relaunch()
+	expect(listRows()).toHaveLength(1000)
+})

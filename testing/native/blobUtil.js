@@ -1,0 +1,57 @@
+/** Like the real module, it saves error pages as files, and leaves a partial file when it fails. */
+import { Platform } from 'react-native'
+
+import { phone, requireText } from '../phone'
+import { tally } from '../tally'
+
+const pathsUnder = (folder) => [...phone.files.keys()].filter((path) => `${path}/`.startsWith(`${folder}/`))
+
+const download = ({ path, followRedirect = true }, method, url, headers) => {
+	requireText(path, method, url)
+	if (followRedirect) throw new Error('This mock follows no redirect, and the real module would')
+	let cancel
+	const task = new Promise((resolve, reject) => {
+		cancel = () => reject(new Error('canceled'))
+		phone.files.set(path, 'partial')
+		tally.handle({ method, url, headers }).then(({ status, body }) => {
+			if (phone.files.has(path)) phone.files.set(path, body)
+			resolve({ info: () => ({ status }) })
+		}, reject)
+	})
+	const progress = (listener) => {
+		phone.reportProgress = listener
+		return task
+	}
+	return Object.assign(task, { cancel, progress })
+}
+
+const viewer =
+	(os) =>
+	async (path, ...rest) => {
+		requireText(path, ...(os === 'android' ? [rest[0]] : []))
+		if (Platform.OS !== os) throw new Error(`Only supported on ${os}`)
+		if (!phone.hasViewer || !phone.files.has(path)) throw new Error('No app can open the file')
+		phone.viewed.push([path, ...rest])
+	}
+
+export default {
+	config: (options) => ({ fetch: (...request) => download(options, ...request) }),
+	android: { actionViewIntent: viewer('android') },
+	ios: { presentPreview: viewer('ios') },
+	fs: {
+		dirs: { CacheDir: '/cache' },
+		async exists(path) {
+			await phone.call(`files.exists ${path}`)
+			return pathsUnder(path).length > 0
+		},
+		async ls(folder) {
+			if (pathsUnder(folder).length === 0) throw new Error('ENOENT')
+			return [...new Set(pathsUnder(folder).map((path) => path.slice(folder.length).split('/')[1]))]
+		},
+		async unlink(path) {
+			await phone.call(`files.unlink ${path}`, { writes: true })
+			if (pathsUnder(path).length === 0) throw new Error(`Failed to delete '${path}'`)
+			pathsUnder(path).forEach((each) => phone.files.delete(each))
+		},
+	},
+}

@@ -1,0 +1,59 @@
+/** The smaller native modules. Each offers only what the app may use, so any other call throws. */
+import { phone, requireText } from '../phone'
+
+const subscribe = (listeners, listener) => {
+	listeners.add(listener)
+	return () => listeners.delete(listener)
+}
+
+export const clipboard = {
+	async getString() {
+		await phone.call('clipboard.get')
+		return phone.clipboard
+	},
+	setString(text) {
+		requireText(text)
+		phone.clipboard = text
+	},
+}
+
+export const haptics = {
+	trigger(type) {
+		const { HapticFeedbackTypes } = jest.requireActual(
+			'../../node_modules/react-native-haptic-feedback/src/types',
+		)
+		if (!(type in HapticFeedbackTypes)) throw new Error(`Unknown haptic: ${type}`)
+		phone.haptics.push(type)
+	},
+}
+
+let pollsThirdParty = true
+
+export const netInfo = {
+	configure({ reachabilityShouldRun = () => true }) {
+		pollsThirdParty = reachabilityShouldRun()
+	},
+	addEventListener(listener) {
+		if (pollsThirdParty) throw new Error('netinfo would now poll a third party')
+		listener({ isConnected: phone.isConnected, isInternetReachable: false })
+		return subscribe(phone.listeners.connection, listener)
+	},
+}
+
+export const appState = {
+	currentState: 'active',
+	addEventListener: (type, listener) => ({
+		remove: subscribe(type === 'change' ? phone.listeners.appState : new Set(), listener),
+	}),
+}
+
+export const linking = {
+	async openURL(url) {
+		requireText(url)
+		if (!phone.hasBrowser) throw new Error(`Could not open URL '${url}'`)
+		phone.opened.push(url)
+	},
+	// React Navigation asks for these two.
+	getInitialURL: async () => null,
+	addEventListener: () => ({ remove() {} }),
+}
