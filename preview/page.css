@@ -44,3 +44,9 @@ input {
 [aria-label='Settings'] {
 	margin-inline: 12px;
 }
+
+/* As on a phone, a covered screen keeps its layout. Without one, its list would lose its place. */
+[aria-hidden='true'][style*='display: none'] {
+	display: flex !important;
+	visibility: hidden;
+}
