@@ -1,7 +1,7 @@
 /** Finds the token in text as people paste it: out of a chat, a note, a header or a settings file. */
 
 const MIN_LENGTH = 10
-const MAX_LENGTH = 4096
+export const MAX_TOKEN_LENGTH = 4096
 
 const INVISIBLE = /\p{Cf}/gu
 const DASHES = /[\u2010-\u2015\u2212]/g
@@ -19,7 +19,7 @@ const keysIn = (text) =>
 
 /** `{ token }` to send to Tally, or `{ error }` to show. Whether a token is good is left to Tally. */
 export const parseToken = (input) => {
-	if (input.length > MAX_LENGTH)
+	if (input.length > MAX_TOKEN_LENGTH)
 		return { error: 'Token is too long (over 4,096 characters). Copy just the token' }
 
 	const text = input.replace(INVISIBLE, '').replace(DASHES, '-').replace(QUOTES, ' ').trim()

@@ -50,3 +50,8 @@ input {
 	display: flex !important;
 	visibility: hidden;
 }
+
+/* As on a phone, text in a row wraps inside a long word. */
+div[dir] {
+	min-width: 0;
+}

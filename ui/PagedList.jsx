@@ -37,8 +37,9 @@ const NoRows = ({ isComplete, failure, noun, empty }) => {
  * @param {Function} props.renderRow Gets a row and its `placeIn` the list.
  * @param {string} props.noun What the rows are, in the plural.
  * @param {import('react').ReactNode} props.empty Shown when there are no rows at all.
+ * @param {string} [props.otherFailure] The failure of another of the screen's requests, for the banner alone.
  */
-const PagedList = ({ list, renderRow, noun, empty }) => {
+const PagedList = ({ list, renderRow, noun, empty, otherFailure }) => {
 	const { rows, isComplete, isLoading, failure, fetchedAt, retry, pull, reach } = list
 	const { colors } = useTheme()
 	const { bottom } = useSafeAreaInsets()
@@ -71,7 +72,7 @@ const PagedList = ({ list, renderRow, noun, empty }) => {
 
 	return (
 		<View style={styles.list}>
-			<Banners failure={failure} fetchedAt={fetchedAt} onRetry={retry} />
+			<Banners failure={failure ?? otherFailure} fetchedAt={fetchedAt} onRetry={retry} />
 			<FlashList
 				testID={`${noun}-list`}
 				data={rows}

@@ -1,5 +1,5 @@
 import { useLayoutEffect } from 'react'
-import { Appearance, StatusBar, useColorScheme } from 'react-native'
+import { Appearance, StatusBar, StyleSheet, useColorScheme, View } from 'react-native'
 import { PaperProvider } from 'react-native-paper'
 import { useSelector } from 'react-redux'
 
@@ -22,11 +22,17 @@ const ThemeProvider = ({ children }) => {
 	return (
 		<ThemeContext value={theme}>
 			<StatusBar barStyle={theme.scheme === 'dark' ? 'light-content' : 'dark-content'} />
-			<PaperProvider theme={theme.paper} settings={PAPER_SETTINGS}>
-				{children}
-			</PaperProvider>
+			<View style={[styles.window, { backgroundColor: theme.colors.background }]}>
+				<PaperProvider theme={theme.paper} settings={PAPER_SETTINGS}>
+					{children}
+				</PaperProvider>
+			</View>
 		</ThemeContext>
 	)
 }
+
+const styles = StyleSheet.create({
+	window: { flex: 1 },
+})
 
 export default ThemeProvider

@@ -8,6 +8,7 @@ import { announce } from '../helpers/announce'
 import { copyLink } from '../links/actions'
 import { toastDismissed } from '../store/toastSlice'
 import { RADIUS, SPACE, TOUCH } from '../theme/tokens'
+import Text from './elements/Text'
 
 const SHORTEST_MS = 2000
 const MS_PER_CHARACTER = 70
@@ -45,7 +46,9 @@ const Toast = () => {
 			wrapperStyle={[styles.wrapper, { top }]}
 			style={[styles.toast, text.length <= SHORT_TEXT && styles.short]}
 		>
-			{text}
+			<Text variant="label" color="background" style={!linkToCopy && styles.text}>
+				{text}
+			</Text>
 		</Snackbar>
 	)
 }
@@ -55,6 +58,7 @@ const styles = StyleSheet.create({
 	toast: { marginHorizontal: SPACE.md, borderRadius: RADIUS.card },
 	// Leaves the header's buttons in view.
 	short: { marginHorizontal: TOUCH + SPACE.lg },
+	text: { textAlign: 'center' },
 	action: { minHeight: TOUCH },
 })
 

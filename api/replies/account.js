@@ -2,9 +2,7 @@
  * Tally's users, workspaces and forms as the app's model. Fields are picked one by one, so a form's
  * password and the members' emails go no further than this file.
  */
-import { countOf, expectShape, idOf, instantOf, isRecord, pageOf, recordsOf, textOf } from './fields'
-
-const STATUSES = ['PUBLISHED', 'DRAFT', 'BLANK', 'DELETED']
+import { countOf, expectShape, flagOf, idOf, instantOf, isRecord, pageOf, recordsOf, textOf } from './fields'
 
 const QUESTION_BLOCKS = new Set([
 	'TEXTAREA',
@@ -36,9 +34,9 @@ const toForm = (form, seenAt) => ({
 	id: idOf(form.id),
 	workspaceId: idOf(form.workspaceId),
 	name: textOf(form.name) ?? 'Untitled form',
-	status: STATUSES.includes(form.status) ? form.status : null,
-	isClosed: form.isClosed === true,
-	hasUnpublishedEdits: form.hasDraftBlocks === true,
+	status: textOf(form.status),
+	isClosed: flagOf(form.isClosed),
+	hasUnpublishedEdits: flagOf(form.hasDraftBlocks),
 	createdAt: instantOf(form.createdAt),
 	updatedAt: instantOf(form.updatedAt),
 	numberOfSubmissions: countOf(form.numberOfSubmissions),

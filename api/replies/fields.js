@@ -22,6 +22,9 @@ export const instantOf = (value) =>
 		? value
 		: null
 
+/** True or false, or null. */
+export const flagOf = (value) => (typeof value === 'boolean' ? value : null)
+
 /** A whole number from zero up, or null. */
 export const countOf = (value) => (Number.isInteger(value) && value >= 0 ? value : null)
 

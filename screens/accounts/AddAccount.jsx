@@ -75,7 +75,7 @@ const AddAccount = ({ route }) => {
 				<Field
 					label="Label"
 					icon="tag"
-					placeholder="Optional, such as a client's name"
+					placeholder="Optional name"
 					value={form.labelText}
 					onChangeText={form.changeLabel}
 					isInvalid={problem?.field === 'label'}

@@ -109,11 +109,14 @@ describe('the clipboard', () => {
 		expect(phone.clipboard).toContain(STUDIO_TOKEN)
 	})
 
-	test('loses nothing that was typed when it is empty', async () => {
-		phone.clipboard = ''
+	test.each([
+		['empty', '', /Nothing to paste/],
+		['past the limit', 'x'.repeat(1_000_000), /too long/],
+	])('is refused when it is %s, and what was typed stays', async (_, text, message) => {
+		phone.clipboard = text
 		type('API token', 'tly-half')
 		await tap('Paste')
-		expect(screen.getByTestId('connect-error')).toHaveTextContent('Nothing to paste')
+		expect(screen.getByTestId('connect-error')).toHaveTextContent(message)
 		expect(tokenField()).toHaveDisplayValue('tly-half')
 	})
 })

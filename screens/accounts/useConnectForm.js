@@ -76,6 +76,12 @@ export const useConnectForm = (updating) => {
 		else if (!result.isNew) dispatch(toastShown({ text: 'Token updated' }))
 	}
 
+	const paste = async () => {
+		const refusal = await secret.paste()
+		if (refusal) report({ text: refusal })
+		else setProblem(null)
+	}
+
 	const clearingProblem = (setText) => (text) => {
 		setText(text)
 		setProblem(null)
@@ -89,10 +95,7 @@ export const useConnectForm = (updating) => {
 		isConnecting: task.isRunning,
 		changeToken: clearingProblem(secret.setText),
 		changeLabel: clearingProblem(setLabelText),
-		paste: async () =>
-			(await secret.paste())
-				? setProblem(null)
-				: report({ text: 'Nothing to paste', hint: 'Copy your token first.' }),
+		paste,
 		submit: () => task.run(connect),
 	}
 }

@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react'
 import { AppState } from 'react-native'
 
-import { parseToken } from '../../accounts/tokenText'
+import { MAX_TOKEN_LENGTH, parseToken } from '../../accounts/tokenText'
 import { readClipboard, writeClipboard } from '../../helpers/clipboard'
 
 /** The token field's text, its masking, and its dealings with the clipboard. */
@@ -26,14 +26,17 @@ export const useSecretField = () => {
 		isRevealed,
 		toggleRevealed: () => setRevealed(!isRevealed),
 
-		/** Resolves to whether there was anything to paste. */
+		/** Resolves to null, or to why the field was left as it is. */
 		async paste() {
+			const pasted = (await readClipboard().catch(() => '')).trim()
+			if (!pasted) return 'Nothing to paste. Copy your token first'
+			const { token, error } = parseToken(pasted)
+			if (pasted.length > MAX_TOKEN_LENGTH) return error
+
 			// A one-line field may drop line breaks, which would join the token to the next line.
-			const pasted = (await readClipboard().catch(() => '')).replace(/[\r\n]+/g, ' ').trim()
-			if (!pasted) return false
-			setText(pasted)
-			onClipboard.current = parseToken(pasted).token
-			return true
+			setText(pasted.replace(/[\r\n]+/g, ' '))
+			onClipboard.current = token
+			return null
 		},
 
 		/** Clears the clipboard if it is known to hold this token. */

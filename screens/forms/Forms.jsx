@@ -35,7 +35,6 @@ const Forms = ({ navigation }) => {
 	const list = {
 		...forms,
 		rows,
-		failure: forms.failure ?? workspaces.failure,
 		retry: () => [forms, workspaces].forEach((each) => each.retry()),
 		pull: () => Promise.all([forms.pull(), dispatch(refresh(WORKSPACES))]),
 	}
@@ -55,7 +54,14 @@ const Forms = ({ navigation }) => {
 	return (
 		<View style={styles.screen}>
 			<WorkspaceChip filter={filter} workspaces={workspaces.data} onPress={() => setPicking(true)} />
-			<PagedList key={filter} list={list} renderRow={renderRow} noun="forms" empty={empty} />
+			<PagedList
+				key={filter}
+				list={list}
+				renderRow={renderRow}
+				noun="forms"
+				empty={empty}
+				otherFailure={workspaces.failure}
+			/>
 			{isPicking && (
 				<WorkspaceSheet
 					filter={filter}

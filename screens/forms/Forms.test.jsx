@@ -121,6 +121,14 @@ describe('a workspace whose only form is on page 3', () => {
 	})
 })
 
+test('failed workspaces bring a banner, and are not blamed on the forms', async () => {
+	tally.accounts[0].forms = []
+	tally.fail(FAULTS.serverError, { match: /workspaces/ })
+	await launchConnected()
+	expect(titlesOf('banner')).toEqual(['Server error, try again'])
+	expect(screen.getByText(EMPTY)).toBeOnTheScreen()
+})
+
 test('the filter is kept for each account', async () => {
 	await launchConnected(BAKERY_TOKEN)
 	await pickWorkspace('Staff')

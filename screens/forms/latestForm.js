@@ -9,6 +9,5 @@ export const latestForm = (...copies) =>
 		.reduce((form, copy) => ({
 			...form,
 			...Object.fromEntries(Object.entries(copy).filter(([, value]) => value !== null)),
-			status: copy.status,
 			isGone: copy.isGone,
 		}))

@@ -1,6 +1,7 @@
 import { fireEvent, screen, within } from '@testing-library/react-native'
 
 import { FAULTS } from '../../api/standIn'
+import { jsonReply } from '../../api/standIn/respond'
 import {
 	goBack,
 	launchConnected,
@@ -122,6 +123,20 @@ describe('fresher data', () => {
 		await relaunch()
 		expect(rowOf('Project brief')).toContain('Deleted')
 		expect(screen.queryByLabelText('Copy link to Project brief')).toBeNull()
+	})
+
+	test('that leaves fields out keeps what the row said', async () => {
+		tally.fail(jsonReply({ id: 'wEdit5', name: 'Contact us' }), { match: /^\/forms\/wEdit5$/ })
+		await tap('Contact us')
+		expect(allowed()).toEqual([true, true])
+		expect(screen.getByTestId('link-note')).toHaveTextContent(/unpublished edits/)
+	})
+
+	test('with a status that the app does not know gives no link', async () => {
+		formOnTally('Project brief').status = 'ARCHIVED'
+		await tap('Project brief')
+		expect(allowed()).toEqual([false, false])
+		expect(screen.getByText('Unknown status')).toBeOnTheScreen()
 	})
 
 	test('in the list outweighs an older detail', async () => {

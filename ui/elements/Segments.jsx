@@ -15,6 +15,8 @@ const Segments = ({ options, value, onChange }) => (
 			...option,
 			accessibilityLabel: option.label,
 			labelStyle: styles.label,
+			// Three labels share one line, and Paper cuts short any that does not fit.
+			labelMaxFontSizeMultiplier: 1.4,
 		}))}
 	/>
 )
