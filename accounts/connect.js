@@ -57,6 +57,8 @@ export const connectAccount =
 
 		// The lists set out with the user call, so that the first row is one round trip away.
 		const lists = new AbortController()
+		const dropLists = () => isOpen || lists.abort()
+		signal.addEventListener('abort', dropLists)
 		const listsApi = createFormsApi({
 			getToken: () => (isOpen ? readToken(tokenRef) : token),
 			signal: lists.signal,
@@ -88,6 +90,6 @@ export const connectAccount =
 		} catch (error) {
 			return { failure: failureOf(error) }
 		} finally {
-			if (!isOpen) lists.abort()
+			dropLists()
 		}
 	}

@@ -2,7 +2,7 @@
 import assert from 'node:assert/strict'
 
 import { STUDIO_TOKEN } from '../api/standIn/demoAccounts.js'
-import { makeSubmission, times } from '../api/standIn/generate.js'
+import { makeAccount, makeSubmission, times } from '../api/standIn/generate.js'
 import { eventually, phoneTest } from './phoneTest.mjs'
 import { byId, connectFirst, control, goBack, openResponses, scrollList } from './steps.mjs'
 
@@ -71,6 +71,18 @@ phoneTest('Open in browser opens the link, and coming back finds the list where 
 	await tab.close()
 	await goBack(page)
 	await expectTopRow(page, 'forms', before)
+})
+
+phoneTest('the last of 40 workspaces can be scrolled to and picked', async ({ page, standIn }) => {
+	standIn.accounts = [makeAccount('Agency', { forms: 40, workspaces: 40 })]
+	await connectFirst(page, standIn.accounts[0].token)
+	await byId(page, 'workspace-chip').click()
+	await byId(page, 'workspace-option', 'Team 3').first().hover()
+	await page.mouse.wheel(0, 5000)
+	const last = byId(page, 'workspace-option', 'Team 40')
+	await eventually(() => last.evaluate((row) => row.getBoundingClientRect().bottom <= innerHeight), true)
+	await last.click()
+	await eventually(() => byId(page, 'form-row').count(), 1)
 })
 
 phoneTest(

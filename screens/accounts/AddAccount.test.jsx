@@ -211,6 +211,7 @@ test.each([
 })
 
 test('leaving during a 429 wait sends nothing more', async () => {
+	tally.fail(textReply(429, '', { 'retry-after': '10' }), { match: /users/ })
 	tally.fail(FAULTS.rateLimited)
 	await submitToken(STUDIO_TOKEN)
 	await goBack()
