@@ -21,10 +21,15 @@ export const load = createAsyncThunk(
 		const { tokenRef, needsNewToken } = selectActiveAccount(getState())
 		const { isConnected } = getState().device
 
+		// An overtaken request asks for nothing more, and its data reaches no slice.
+		const stopIfOvertaken = () => {
+			const isAwaited = getState().cache.requests[cacheKey(accountId, query)]?.id === requestId
+			if (!isAwaited) throw new ApiError(Failure.CANCELLED)
+		}
+
 		const api = createFormsApi({
 			async getToken() {
-				const isAwaited = getState().cache.requests[cacheKey(accountId, query)]?.id === requestId
-				if (!isAwaited) throw new ApiError(Failure.CANCELLED)
+				stopIfOvertaken()
 				return extra.readToken(tokenRef)
 			},
 		})
@@ -35,6 +40,7 @@ export const load = createAsyncThunk(
 				: query.read(api))
 			if (needsNewToken) dispatch(tokenAccepted(tokenRef))
 			if (!isConnected) dispatch(reachedTallyChanged(true))
+			stopIfOvertaken()
 			return { data, fetchedAt: new Date().toISOString() }
 		} catch (error) {
 			const failure = failureOf(error)

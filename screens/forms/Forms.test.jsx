@@ -151,6 +151,19 @@ test('the filter resets when its workspace is gone, and not when a request fails
 	expect(titlesOf('form-row')).toHaveLength(3)
 })
 
+test('an overtaken list of workspaces does not reset a filter that a newer one allowed', async () => {
+	await launchConnected(BAKERY_TOKEN)
+	const release = tally.hold(/workspaces/, { times: 1 })
+	await pull()
+	tally.accounts[1].workspaces.push(makeWorkspace('wNew', 'New'))
+	await pull()
+	await pickWorkspace('New')
+
+	release()
+	await wait()
+	expect(titlesOf('workspace-chip')).toEqual(['New'])
+})
+
 test('offline, the workspaces and a detail seen before are there, each with its own time', async () => {
 	await launchConnected(BAKERY_TOKEN)
 	await wait(5 * 60_000)
