@@ -6,7 +6,7 @@ import { deleteCache } from '../store/savedCache'
 import { toastShown } from '../store/toastSlice'
 import { deleteToken } from './keychain'
 
-const opening = (cache) => accountOpened({ accountId: cache.accountId, at: new Date().toISOString(), cache })
+const opening = (cache) => accountOpened({ at: new Date().toISOString(), cache })
 
 const findAccount = (state, accountId) => selectAccounts(state).find(({ id }) => id === accountId)
 

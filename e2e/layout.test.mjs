@@ -134,5 +134,5 @@ phoneTest(
 		await control(page, 'View responses').click().then(check)
 		await byId(page, 'response-row').first().click().then(check)
 	},
-	() => ({ viewport: { width: 320, height: 568 } }),
+	{ viewport: { width: 320, height: 568 } },
 )

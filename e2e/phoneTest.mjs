@@ -12,7 +12,7 @@ after(() => preview.close())
 /** A test on a fresh install. It also fails on an uncaught error, or a request to any host but Tally's. */
 export const phoneTest = (name, run, options) =>
 	test(name, async () => {
-		const phone = await preview.openPhone(options?.())
+		const phone = await preview.openPhone(options)
 		try {
 			await run(phone)
 			assert.deepEqual(phone.problems, [])

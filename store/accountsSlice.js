@@ -22,10 +22,10 @@ const accountsSlice = createSlice({
 				state.list[index < 0 ? state.list.length : index] = account
 				state.activeAccountId = account.id
 			})
-			.addCase(accountOpened, (state, { payload: { accountId, at } }) => {
-				const account = state.list.find(({ id }) => id === accountId)
+			.addCase(accountOpened, (state, { payload: { at, cache } }) => {
+				const account = state.list.find(({ id }) => id === cache.accountId)
 				if (account) account.lastUsedAt = at
-				state.activeAccountId = accountId
+				state.activeAccountId = cache.accountId
 			})
 			.addCase(accountRemoved, (state, { payload: accountId }) => {
 				state.list = state.list.filter(({ id }) => id !== accountId)

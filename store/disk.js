@@ -33,10 +33,11 @@ export const createDisk = () => {
 		/** Resolves to whether the state's accounts and settings are now stored. */
 		async saveState(state) {
 			if (storedJson === null) return false
-			if (storedJson === toJson(state)) return true
+			const json = toJson(state)
+			if (json === storedJson) return true
 			try {
 				await writeSavedState(state)
-				storedJson = toJson(state)
+				storedJson = json
 				return true
 			} catch {
 				return false

@@ -10,7 +10,7 @@ export const launched = createAction('launched')
 /** `{ account, cache }`: an account was added, or given a new token, and is now open. */
 export const accountConnected = createAction('accountConnected')
 
-/** `{ accountId, at, cache }`: an account is now open, or none if the id is null. */
+/** `{ at, cache }`: the cache's account is now open, or none if its `accountId` is null. */
 export const accountOpened = createAction('accountOpened')
 
 /** `accountId`: an account that is no longer open was removed. */

@@ -20,10 +20,9 @@ jest.mock('react-native-safe-area-context', () => require('react-native-safe-are
 
 fc.configureGlobal({ seed: 20270106, numRuns: 200 })
 
-// The device's locale is en-US unless a test says otherwise.
+// The device's locale is en-US, whatever the machine's is.
 const { DateTimeFormat } = Intl
-global.deviceLocale = 'en-US'
-Intl.DateTimeFormat = function (locale = global.deviceLocale, options) {
+Intl.DateTimeFormat = function (locale = 'en-US', options) {
 	return new DateTimeFormat(locale, options)
 }
 

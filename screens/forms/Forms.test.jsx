@@ -31,7 +31,6 @@ const connectLarge = async () => {
 	Object.assign(account.forms.at(-1), { workspaceId: 'far', name: 'On page 3' })
 	tally.accounts.push(account)
 	await launchConnected(account.token)
-	return account
 }
 
 test('a row has the name, status, submission count and updated date', async () => {
